@@ -1,0 +1,45 @@
+// Hermes has no Intl.PluralRules, and Polish has three plural forms.
+import "intl-pluralrules";
+
+import { createInstance } from "i18next";
+
+import * as backup from "./backup";
+import * as common from "./common";
+import * as diary from "./diary";
+import * as farm from "./farm";
+import type { Language } from "./languages";
+import * as problems from "./problems";
+import * as reports from "./reports";
+import * as speed from "./speed";
+import * as terms from "./terms";
+
+const textsIn = <L extends Language>(language: L) => ({
+  ...common[language],
+  ...terms[language],
+  ...diary[language],
+  problems: problems[language],
+  speed: speed[language],
+  reports: reports[language],
+  farm: farm[language],
+  backup: backup[language],
+});
+
+export type Texts = ReturnType<typeof textsIn<"en">>;
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: Texts };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
+  lng: "en",
+  resources: { en: { translation: textsIn("en") }, pl: { translation: textsIn("pl") } },
+  initAsync: false,
+  // React and the sheet renderer escape what they show.
+  interpolation: { escapeValue: false },
+});
+
+export const translator = (language: Language) => i18n.getFixedT(language);
