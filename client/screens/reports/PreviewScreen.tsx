@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { IconButton } from "@/components/IconButton";
+import { layout } from "@/components/layout";
+import { Screen } from "@/components/Screen";
+import { Text } from "@/components/Text";
+import { SIZE } from "@/constants/theme";
+import { useWording } from "@/contexts/AppearanceContext";
+import { useRuntime } from "@/contexts/RuntimeContext";
+import { useDiary } from "@/hooks/useDiary";
+import { dayOf } from "@/lib/diary/days";
+import { renderJournal } from "@/lib/reports/render";
+import type { ScreenProps } from "@/types/navigation";
+
+import { useExport } from "./useExport";
+
+export default function PreviewScreen({
+  route: { params: request },
+  navigation,
+}: ScreenProps<"Preview">) {
+  const { t, language } = useWording();
+  const { Pages } = useRuntime().services;
+  const diary = useDiary();
+  const { isBusy, pagesInHand, share, print, mail } = useExport(diary, request);
+  const [printout] = useState(() =>
+    renderJournal(diary, request, { language, today: dayOf(new Date()) }),
+  );
+  const title = t(`reports.titles.${request.journal}`);
+  const square = { size: SIZE.button, ground: "chip" } as const;
+
+  return (
+    <Screen
+      title={title}
+      onBack={navigation.goBack}
+      footer={
+        printout && (
+          <>
+            {pagesInHand > 0 && (
+              <Text
+                role="status"
+                aria-live="polite"
+                type="note"
+                tone="secondary"
+                style={layout.centreText}
+              >
+                {t("reports.preparing", { count: pagesInHand })}
+              </Text>
+            )}
+            <View style={layout.row}>
+              <IconButton
+                {...square}
+                icon="printer-outline"
+                label={t("reports.print")}
+                onPress={print}
+              />
+              <IconButton
+                {...square}
+                icon="email-outline"
+                label={t("reports.mail")}
+                onPress={mail}
+              />
+              <Button
+                icon="share-variant-outline"
+                label={t("reports.share")}
+                busy={isBusy}
+                onPress={share}
+                style={layout.fill}
+              />
+            </View>
+          </>
+        )
+      }
+    >
+      {printout ? (
+        <Pages html={printout.html} title={title} />
+      ) : (
+        <EmptyState
+          icon="file-document-outline"
+          title={t("reports.emptyTitle")}
+          message={t("reports.emptyMessage")}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { layout } from "@/components/layout";
+import { SIZE } from "@/constants/theme";
+import { useWording } from "@/contexts/AppearanceContext";
+import { useRuntime } from "@/contexts/RuntimeContext";
+import { useCruise, useCruiseAdjuster } from "@/hooks/useCruise";
+
+/** Start and Stop share a place, so a jolt that doubles the tap must not undo it. */
+const DOUBLE_TAP_MS = 400;
+
+export function SessionButtons() {
+  const { t } = useWording();
+  const { cruiseStore } = useRuntime();
+  const adjust = useCruiseAdjuster();
+  const isRunning = useCruise(({ session }) => session === "running");
+  const soundOn = useCruise(({ settings }) => settings.soundOn);
+  const [justPressed, setJustPressed] = useState(false);
+
+  useEffect(() => {
+    if (!justPressed) return;
+    const timer = setTimeout(() => setJustPressed(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [justPressed]);
+
+  function startOrStop() {
+    setJustPressed(true);
+    return isRunning
+      ? cruiseStore.stop()
+      : cruiseStore.start({ title: t("speed.running"), body: t("speed.notificationBody") });
+  }
+
+  return (
+    <View style={layout.row}>
+      <IconButton
+        role="switch"
+        aria-checked={soundOn}
+        icon={soundOn ? "volume-high" : "volume-off"}
+        label={t("speed.sound")}
+        size={SIZE.cab}
+        ground="chip"
+        tone={soundOn ? "accent" : "error"}
+        onPress={() => adjust({ soundOn: !soundOn })}
+      />
+      <Button
+        large
+        icon={isRunning ? "stop" : "play"}
+        label={t(isRunning ? "speed.stop" : "speed.start")}
+        disabled={justPressed}
+        onPress={startOrStop}
+        style={layout.fill}
+      />
+    </View>
+  );
+}
