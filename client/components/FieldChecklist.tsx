@@ -9,8 +9,8 @@ import type { Diary } from "@/lib/diary/diary";
 import type { Field } from "@/lib/diary/field";
 import { search } from "@/lib/names";
 
+import { Chip } from "./Chip";
 import { SearchBox } from "./form/SearchBox";
-import { IconButton } from "./IconButton";
 import { layout } from "./layout";
 import { CheckRow } from "./Row";
 import { List } from "./Scroll";
@@ -47,12 +47,8 @@ export function FieldChecklist({ diary, fields, chosenIds, onChange, header, foo
               <View style={layout.fill}>
                 <SearchBox value={query} onChangeText={setQuery} />
               </View>
-              <IconButton
-                icon={
-                  allTicked ? "checkbox-multiple-blank-outline" : "checkbox-multiple-marked-outline"
-                }
+              <Chip
                 label={words.t(allTicked ? "entry.selectNone" : "entry.selectAll")}
-                ground="chip"
                 onPress={() => onChange(allTicked ? hiddenIds : [...hiddenIds, ...shownIds])}
               />
             </View>

@@ -11,6 +11,7 @@ interface Props extends Omit<PressableProps, "style"> {
   icon: IconName;
   label: string;
   size?: number;
+  radius?: number;
   ground?: keyof Palette;
   tone?: keyof Palette;
 }
@@ -19,12 +20,13 @@ export function IconButton({
   icon,
   label,
   size = SIZE.touch,
+  radius = RADIUS.row,
   ground,
   tone = "text",
   ...rest
 }: Props) {
   const colors = useColors();
-  const square = { width: size, height: size, borderRadius: RADIUS.row };
+  const square = { width: size, height: size, borderRadius: radius };
   return (
     <Touchable
       {...rest}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { RADIUS, SPACE } from "@/constants/theme";
-import { useWording } from "@/contexts/AppearanceContext";
+import { useColors, useWording } from "@/contexts/AppearanceContext";
 import { useRuntime } from "@/contexts/RuntimeContext";
 
 import { Button } from "./Button";
@@ -41,6 +41,7 @@ export function Toast() {
 
 export function QuestionDialog() {
   const { t } = useWording();
+  const colors = useColors();
   const question = useStore(useRuntime().messages, (state) => state.question);
   useEffect(() => {
     if (question) Keyboard.dismiss();
@@ -49,7 +50,11 @@ export function QuestionDialog() {
 
   const { title, message, confirm, cancel, destructive, answer } = question;
   return (
-    <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
+    <Dialog
+      visible
+      onDismiss={() => answer(false)}
+      style={[styles.dialog, { backgroundColor: colors.slab }]}
+    >
       <View role="alertdialog" aria-modal aria-label={title} style={styles.question}>
         <Text role="heading" type="heading">
           {title}

@@ -47,11 +47,11 @@ const themeFrom = (colors: Palette): MD3Theme => ({
     backdrop: colors.backdrop,
     elevation: {
       level0: "transparent",
-      level1: colors.slab,
-      level2: colors.slab,
-      level3: colors.slab,
-      level4: colors.slab,
-      level5: colors.slab,
+      level1: colors.page,
+      level2: colors.page,
+      level3: colors.page,
+      level4: colors.page,
+      level5: colors.page,
     },
   },
 });

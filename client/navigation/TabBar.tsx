@@ -8,6 +8,7 @@ import { Touchable } from "@/components/Touchable";
 import { RADIUS, SIZE, SPACE } from "@/constants/theme";
 import { useColors, useWording } from "@/contexts/AppearanceContext";
 import { useCruise } from "@/hooks/useCruise";
+import { useIsSideways } from "@/hooks/useIsSideways";
 import type { TabParams } from "@/types/navigation";
 
 const ICONS: Record<keyof TabParams, IconName> = {
@@ -39,6 +40,7 @@ function SessionBanner({ onPress }: { onPress(): void }) {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useWording();
   const colors = useColors();
+  const isSideways = useIsSideways();
   const names = state.routeNames as (keyof TabParams)[];
   const current = names[state.index];
   const safeArea = {
@@ -60,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={isCurrent}
               onPress={() => navigation.navigate(name)}
-              style={[layout.centre, styles.tab]}
+              style={[layout.centre, styles.tab, isSideways && styles.lowTab]}
             >
               <View
                 style={[styles.pill, { backgroundColor: isCurrent ? colors.chip : colors.page }]}
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
   banner: { minHeight: SIZE.touch, justifyContent: "center", paddingHorizontal: SPACE.lg },
   bar: { flexDirection: "row", borderTopWidth: 1 },
   tab: { flexGrow: 1, minHeight: SIZE.cab, gap: 2 },
+  lowTab: { flexDirection: "row", minHeight: SIZE.touch, gap: SPACE.xs },
   pill: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs, borderRadius: RADIUS.round },
 });

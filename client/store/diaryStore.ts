@@ -11,7 +11,7 @@ import {
 } from "@/lib/diary/diary";
 import type { Farm } from "@/lib/diary/farm";
 import { createQueue } from "@/lib/queue";
-import type { Services } from "@/types/services";
+import type { FileService, KeyValueStorage } from "@/types/services";
 
 import { type Backup, readBackup, writeBackup } from "./backupFile";
 import { createPersistence } from "./persistence";
@@ -25,7 +25,12 @@ export interface DiaryState extends Loaded {
   recovering: boolean;
 }
 
-export function createDiaryStore({ storage, files }: Pick<Services, "storage" | "files">) {
+interface Places {
+  storage: KeyValueStorage;
+  files: Pick<FileService, "readSafetyCopy" | "writeSafetyCopy">;
+}
+
+export function createDiaryStore({ storage, files }: Places) {
   const persistence = createPersistence(storage);
   const inTurn = createQueue();
   const store = createStore<DiaryState>(() => ({

@@ -76,10 +76,10 @@ export function createPersistence(storage: KeyValueStorage) {
       if (head && head.format > FORMAT) return "newer";
 
       // Without a sound head, the fullest generation is the diary and any other a leftover.
-      const fullestFirst = [...keys].sort(([, a], [, b]) => b.length - a.length);
-      const [current, ownKeys] = fullestFirst.find(([each]) => each === head?.generation) ??
-        fullestFirst[0] ?? [1, []];
-      const pairs = ownKeys.length > 0 ? await storage.multiGet(ownKeys) : [];
+      const [fullest] = [...keys].sort(([, a], [, b]) => b.length - a.length);
+      const current = head?.generation ?? fullest?.[0] ?? 1;
+      const ownKeys = keys.get(current);
+      const pairs = ownKeys ? await storage.multiGet(ownKeys) : [];
       const prefixLength = keyOf(current, "").length;
       const loaded = fromSlots(
         pairs.map(([key, value]) => [key.slice(prefixLength), parseJson(value)]),

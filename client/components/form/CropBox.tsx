@@ -43,10 +43,12 @@ function OwnCrop({ name, onChoose }: { name: string; onChoose(crop: Crop): void 
 interface Props extends LabelProps {
   /** The different crops that the box stands for. */
   crops: Crop[];
+  /** Names to leave out of the one-tap choices. They stay in the full list. */
+  unlikely?: string[];
   onChange(crop: Crop | undefined): void;
 }
 
-export function CropBox({ crops, onChange, ...labels }: Props) {
+export function CropBox({ crops, unlikely = [], onChange, ...labels }: Props) {
   const words = useWording();
   const { t } = words;
   const diary = useDiary();
@@ -73,7 +75,9 @@ export function CropBox({ crops, onChange, ...labels }: Props) {
       {...labels}
       value={crops.map(words.crop).join(", ") || undefined}
       placeholder={t("entry.chooseCrop")}
-      shortcuts={crops.length === 0 ? choices() : undefined}
+      shortcuts={
+        crops.length === 0 ? choices().filter(({ key }) => !unlikely.includes(key)) : undefined
+      }
       renderSheet={(close) => (
         <ChoiceSheet
           title={t("entry.chooseCrop")}

@@ -24,6 +24,9 @@ export function cropOn(diary: Diary, field: Field, day: Day): Crop | undefined {
   return (change ?? field.cropChanges[0])?.crop;
 }
 
+export const lastHarvested = (diary: Diary, fieldId: string, day: Day) =>
+  historyOf(diary, fieldId).find((work) => work.treatment.date <= day && endsCrop(work))?.line.crop;
+
 /** Notes that the field grows this crop from now on. A second word on one day corrects the first. */
 export function withCurrentCrop(diary: Diary, field: Field, crop: Crop | undefined, now: Date) {
   const date = dayOf(now);

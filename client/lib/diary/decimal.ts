@@ -17,8 +17,8 @@ export function readDecimal(typed: string): Reading<Decimal> {
   if (/^[-−–]/.test(text)) return { problem: "negative" };
   if (/[^\d.]/.test(text) || !/\d/.test(text)) return { problem: "notANumber" };
   if (text.indexOf(".") !== text.lastIndexOf(".")) return { problem: "manyMarks" };
-  if (text.length > MAX_LENGTH) return { problem: "manyDigits" };
-  return { value: Big(text).toFixed() };
+  const value = Big(text).toFixed();
+  return value.length > MAX_LENGTH ? { problem: "manyDigits" } : { value };
 }
 
 export const decimalPlaces = (value: Decimal) =>

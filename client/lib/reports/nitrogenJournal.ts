@@ -56,7 +56,7 @@ const columnsFor = (diary: Diary): Column<NitrogenRow>[] => [
   {
     heading: ["uprawy", "of crop"],
     group: AREA,
-    weight: 57,
+    weight: 63,
     align: "right",
     cell: ({ line }) => areaText(line.cropAreaHa),
   },

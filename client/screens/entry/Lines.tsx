@@ -10,9 +10,9 @@ import { layout } from "@/components/layout";
 import { Row } from "@/components/Row";
 import { Text } from "@/components/Text";
 import { useWording } from "@/contexts/AppearanceContext";
-import { useDiaryState } from "@/hooks/useDiary";
+import { useDiary } from "@/hooks/useDiary";
 import { distinctBy } from "@/lib/collections";
-import { NAMES_THE_CROP } from "@/lib/diary/cropHistory";
+import { lastHarvested, NAMES_THE_CROP } from "@/lib/diary/cropHistory";
 import { readDecimal, sum } from "@/lib/diary/decimal";
 import { fieldNames, joinParts } from "@/lib/diary/describe";
 import { fieldOf } from "@/lib/diary/field";
@@ -32,7 +32,7 @@ export function Lines({ entry, type }: StepProps & { type: TreatmentType }) {
   const words = useWording();
   const { t } = words;
   const { control } = entry;
-  const fields = useDiaryState(({ diary }) => diary.fields);
+  const diary = useDiary();
   const lines = useWatch({ control, name: "lines" });
   const { errors } = useFormState({ control });
   const [wasOpened, setOpened] = useState(false);
@@ -52,7 +52,7 @@ export function Lines({ entry, type }: StepProps & { type: TreatmentType }) {
     <>
       <Row
         icon="texture-box"
-        title={fieldNames({ fields }, lines)}
+        title={fieldNames(diary, lines)}
         detail={joinParts([
           words.amount(treated, "ha"),
           !cropsShownBelow && cropsOf(lines).map(words.crop).join(", "),
@@ -66,15 +66,20 @@ export function Lines({ entry, type }: StepProps & { type: TreatmentType }) {
           label={t(
             type === "fertilization" && bare.length > 0 ? "entry.forWhichCrop" : "labels.crop",
           )}
-          hint={asked.length < lines.length ? fieldNames({ fields }, asked) : undefined}
+          hint={asked.length < lines.length ? fieldNames(diary, asked) : undefined}
           crops={cropsOf(asked)}
+          unlikely={
+            type === "harvest"
+              ? []
+              : bare.flatMap(({ fieldId }) => lastHarvested(diary, fieldId, entry.day)?.name ?? [])
+          }
           problem={cropProblem}
           onChange={(crop) => entry.apply(chooseCrop(crop, asked))}
         />
       )}
       {isOpen &&
         lines.map((line, index) => {
-          const { name } = fieldOf({ fields }, line);
+          const { name } = fieldOf(diary, line);
           return (
             <Card key={line.fieldId} role="group" aria-label={name}>
               <Text type="strong">{name}</Text>

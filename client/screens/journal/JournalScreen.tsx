@@ -8,7 +8,7 @@ import { IconButton } from "@/components/IconButton";
 import { layout } from "@/components/layout";
 import { Screen } from "@/components/Screen";
 import { List, Scroll } from "@/components/Scroll";
-import { SIZE, SPACE } from "@/constants/theme";
+import { RADIUS, SIZE, SPACE } from "@/constants/theme";
 import { useWording } from "@/contexts/AppearanceContext";
 import { useDiary } from "@/hooks/useDiary";
 import { type JournalFilter, matching, opensMonth } from "@/lib/diary/journalList";
@@ -84,6 +84,7 @@ export default function JournalScreen() {
           icon="plus"
           label={t("journal.add")}
           size={SIZE.cab}
+          radius={RADIUS.round}
           ground="accent"
           tone="onAccent"
           onPress={add}

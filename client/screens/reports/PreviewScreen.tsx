@@ -3,11 +3,9 @@ import { View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { IconButton } from "@/components/IconButton";
 import { layout } from "@/components/layout";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
-import { SIZE } from "@/constants/theme";
 import { useWording } from "@/contexts/AppearanceContext";
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { useDiary } from "@/hooks/useDiary";
@@ -29,7 +27,7 @@ export default function PreviewScreen({
     renderJournal(diary, request, { language, today: dayOf(new Date()) }),
   );
   const title = t(`reports.titles.${request.journal}`);
-  const square = { size: SIZE.button, ground: "chip" } as const;
+  const beside = { kind: "secondary", disabled: isBusy, style: layout.fill } as const;
 
   return (
     <Screen
@@ -50,26 +48,20 @@ export default function PreviewScreen({
               </Text>
             )}
             <View style={layout.row}>
-              <IconButton
-                {...square}
+              <Button
+                {...beside}
                 icon="printer-outline"
                 label={t("reports.print")}
                 onPress={print}
               />
-              <IconButton
-                {...square}
-                icon="email-outline"
-                label={t("reports.mail")}
-                onPress={mail}
-              />
-              <Button
-                icon="share-variant-outline"
-                label={t("reports.share")}
-                busy={isBusy}
-                onPress={share}
-                style={layout.fill}
-              />
+              <Button {...beside} icon="email-outline" label={t("reports.mail")} onPress={mail} />
             </View>
+            <Button
+              icon="share-variant-outline"
+              label={t("reports.share")}
+              busy={isBusy}
+              onPress={share}
+            />
           </>
         )
       }

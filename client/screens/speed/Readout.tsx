@@ -59,9 +59,10 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "space-evenly",
+    minHeight: 216,
     borderRadius: RADIUS.card,
   },
   ink: { color: BAND.text },
   figure: { fontVariant: ["tabular-nums"] },
-  unit: { marginTop: -SPACE.xs },
+  unit: { marginTop: SPACE.xs },
 });

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -12,6 +12,7 @@ import { SPACE } from "@/constants/theme";
 import { useWording } from "@/contexts/AppearanceContext";
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { useCruise } from "@/hooks/useCruise";
+import { useIsSideways } from "@/hooks/useIsSideways";
 
 import { Readout } from "./Readout";
 import { SessionButtons } from "./SessionButtons";
@@ -22,8 +23,7 @@ export default function SpeedScreen() {
   const { cruiseStore } = useRuntime();
   const access = useCruise((state) => state.access);
   const isRunning = useCruise(({ session }) => session === "running");
-  const { width, height } = useWindowDimensions();
-  const isSideways = width > height;
+  const isSideways = useIsSideways();
 
   useFocusEffect(
     useCallback(() => {
@@ -56,8 +56,10 @@ export default function SpeedScreen() {
     <Screen isTab>
       <View style={[layout.column, styles.cab, isSideways && styles.sideways]}>
         <Readout />
-        <View style={[layout.rows, isSideways && styles.besideReadout]}>
-          <SessionNotes />
+        <View style={[layout.rows, layout.shrink, isSideways && styles.besideReadout]}>
+          <ScrollView contentContainerStyle={layout.rows} style={styles.notes}>
+            <SessionNotes />
+          </ScrollView>
           <SpeedStepper setting="targetKmh" />
           <SpeedStepper setting="toleranceKmh" />
           <SessionButtons />
@@ -70,5 +72,6 @@ export default function SpeedScreen() {
 const styles = StyleSheet.create({
   cab: { flex: 1, gap: SPACE.sm, paddingVertical: SPACE.sm },
   sideways: { flexDirection: "row" },
-  besideReadout: { flex: 1, justifyContent: "flex-end" },
+  besideReadout: { flex: 1, justifyContent: "center" },
+  notes: { flexGrow: 0 },
 });
