@@ -1,0 +1,4 @@
+import { command } from "../node/command";
+import { exportPhoneBundles } from "../node/phoneBundles";
+
+command(exportPhoneBundles);
