@@ -7,7 +7,7 @@ import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorBoundary } from "@/components/ErrorBoundary";
-import { QuestionDialog, Toast } from "@/components/Messages";
+import { Messages } from "@/components/Messages";
 import { PaperTheme } from "@/components/PaperTheme";
 import { AppearanceProvider } from "@/contexts/AppearanceContext";
 import { RuntimeContext } from "@/contexts/RuntimeContext";
@@ -34,8 +34,7 @@ export function App({ services }: { services: Services }) {
           <PaperTheme>
             <ErrorBoundary>
               {(fontsAreReady || fontFailure) && <RootNavigator />}
-              <QuestionDialog />
-              <Toast />
+              <Messages />
             </ErrorBoundary>
             <StatusBar style="auto" />
           </PaperTheme>

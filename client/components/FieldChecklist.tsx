@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { useWording } from "@/contexts/AppearanceContext";
 import { toggle } from "@/lib/collections";
 import { dayOf } from "@/lib/diary/days";
-import { fieldSummary, joinParts } from "@/lib/diary/describe";
+import { fieldSummary } from "@/lib/diary/describe";
 import type { Diary } from "@/lib/diary/diary";
 import type { Field } from "@/lib/diary/field";
 import { search } from "@/lib/names";
@@ -15,6 +16,17 @@ import { layout } from "./layout";
 import { CheckRow } from "./Row";
 import { List } from "./Scroll";
 import { Text } from "./Text";
+
+interface RowProps {
+  field: Field;
+  detail: string;
+  checked: boolean;
+  onToggle(id: string): void;
+}
+
+const FieldRow = memo(function FieldRow({ field, onToggle, ...row }: RowProps) {
+  return <CheckRow {...row} title={field.name} onPress={() => onToggle(field.id)} />;
+});
 
 interface Props {
   diary: Diary;
@@ -29,9 +41,13 @@ interface Props {
 export function FieldChecklist({ diary, fields, chosenIds, onChange, header, footer }: Props) {
   const words = useWording();
   const [query, setQuery] = useState("");
-  const today = dayOf(new Date());
-  const detailOf = (field: Field) => fieldSummary(diary, field, today, words);
-  const shown = search(fields, query, (field) => joinParts([field.name, detailOf(field)]));
+  const [today] = useState(() => dayOf(new Date()));
+  const shown = useMemo(
+    () =>
+      search(fields, query, (field) => `${field.name} ${fieldSummary(diary, field, today, words)}`),
+    [diary, fields, query, today, words],
+  );
+  const toggleField = useLatestCallback((id: string) => onChange(toggle(chosenIds, id)));
   const shownIds = shown.map(({ id }) => id);
   const hiddenIds = chosenIds.filter((id) => !shownIds.includes(id));
   const allTicked = shownIds.every((id) => chosenIds.includes(id));
@@ -56,11 +72,11 @@ export function FieldChecklist({ diary, fields, chosenIds, onChange, header, foo
         </View>
       }
       renderItem={({ item: field }) => (
-        <CheckRow
-          title={field.name}
-          detail={detailOf(field)}
+        <FieldRow
+          field={field}
+          detail={fieldSummary(diary, field, today, words)}
           checked={chosenIds.includes(field.id)}
-          onPress={() => onChange(toggle(chosenIds, field.id))}
+          onToggle={toggleField}
         />
       )}
       ListEmptyComponent={<Text tone="secondary">{words.t("common.nothingFound")}</Text>}

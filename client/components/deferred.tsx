@@ -7,22 +7,24 @@ import { type ComponentType, createElement, useEffect, useState } from "react";
 export function deferred<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
 ) {
-  let loaded: ComponentType<Props> | undefined;
+  type Outcome = { component?: ComponentType<Props>; error?: unknown };
+  let loaded: Outcome = {};
 
-  return function Deferred(props: Props) {
-    const [outcome, setOutcome] = useState<{ component?: typeof loaded; error?: unknown }>({
-      component: loaded,
-    });
-    const { component, error } = outcome;
+  const preload = (): Promise<Outcome> =>
+    load().then(
+      (module) => (loaded = { component: module.default }),
+      (error: unknown) => ({ error }),
+    );
+
+  function Deferred(props: Props) {
+    const [{ component, error }, setOutcome] = useState(loaded);
     useEffect(() => {
-      if (component) return;
-      load().then(
-        (result) => setOutcome({ component: (loaded = result.default) }),
-        (reason: unknown) => setOutcome({ error: reason }),
-      );
+      if (!component) void preload().then(setOutcome);
     }, [component]);
 
     if (error) throw error;
     return component ? createElement(component, props) : null;
-  };
+  }
+
+  return Object.assign(Deferred, { preload });
 }

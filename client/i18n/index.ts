@@ -42,4 +42,12 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const translator = (language: Language) => i18n.getFixedT(language);
+/** Texts without values are looked up once: a journal asks for the same unit on every row. */
+export function translator(language: Language) {
+  const translate = i18n.getFixedT(language);
+  const lookUp = translate as (key: string, values?: object) => string;
+  const known: Record<string, string> = {};
+  const remembering: typeof lookUp = (key, values) =>
+    values ? lookUp(key, values) : (known[key] ??= lookUp(key));
+  return remembering as typeof translate;
+}

@@ -11,7 +11,7 @@ const KEEP_AWAKE_TAG = "miedza-cruise";
 void preventAutoHideAsync();
 
 export const device = {
-  newId: randomUUID,
+  newId: () => randomUUID(),
   languageCode: () => getLocales()[0].languageCode,
   hideSplash: hide,
 

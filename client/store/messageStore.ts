@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   /** Without it, the dialog only informs. */
@@ -9,9 +9,13 @@ export interface Question {
   destructive?: boolean;
 }
 
+export interface OpenQuestion extends Question {
+  answer(isConfirmed: boolean): void;
+}
+
 interface MessageState {
   toast?: { text: string; serial: number };
-  question?: Question & { answer(isConfirmed: boolean): void };
+  question?: OpenQuestion;
 }
 
 /** The one toast and the one dialog that the app can show. */

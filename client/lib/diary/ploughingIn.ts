@@ -6,6 +6,7 @@ import {
   covers,
   isSpreading,
   type Line,
+  newestFirst,
   type Spreading,
   spreadsNatural,
   type Treatment,
@@ -22,8 +23,15 @@ const sharedLines = ({ date, lines }: Tillage, spread: Treatment): Line[] =>
     : [];
 
 /** What a ploughing-in on that day and those fields may link to, newest first. */
-export const linkCandidates = (diary: Diary, tillage: Tillage): Spreading[] =>
-  diary.treatments.filter(isSpreading).filter((spread) => sharedLines(tillage, spread).length > 0);
+export const linkCandidates = (diary: Diary, { date, lines }: Tillage): Spreading[] =>
+  [
+    ...new Set(
+      lines.flatMap((line) => historyOf(diary, line.fieldId).map((work) => work.treatment)),
+    ),
+  ]
+    .filter(isSpreading)
+    .filter((spread) => sharedLines({ date, lines }, spread).length > 0)
+    .sort(newestFirst);
 
 /** A stored link counts only while the fertilization still fits it. */
 export const linkedFertilization = (diary: Diary, ploughingIn: PloughingIn) =>

@@ -74,6 +74,7 @@ function lineCount(paragraph: string, room: number, font: Font) {
 
 export function textHeight(text: string | undefined, room: number, font: Font) {
   if (!text) return 0;
+  if (!text.includes("\n") && textWidth(text, font) <= room) return font.lineHeight;
   const lines = text.split("\n").reduce((count, part) => count + lineCount(part, room, font), 0);
   return lines * font.lineHeight;
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 
 import { Button } from "@/components/Button";
@@ -59,8 +60,12 @@ export function FieldsStep({
   };
 
   const saved = findById(diary.treatments, entry.form.getValues("id"));
-  const fields = sortedFields(diary.fields).filter(
-    ({ id, archived }) => !archived || (saved && covers(saved, id)),
+  const fields = useMemo(
+    () =>
+      sortedFields(diary.fields).filter(
+        ({ id, archived }) => !archived || (saved && covers(saved, id)),
+      ),
+    [diary.fields, saved],
   );
   if (fields.length === 0) {
     return (

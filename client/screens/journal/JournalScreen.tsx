@@ -18,17 +18,19 @@ import { DamageNotice } from "./DamageNotice";
 import { Filters } from "./Filters";
 import { JournalRow } from "./JournalRow";
 
+const NO_FILTER: JournalFilter = {};
+
 export default function JournalScreen() {
   const { t } = useWording();
   const navigation = useNavigation<Navigation>();
   const diary = useDiary();
   const { treatments, fields } = diary;
-  const [filter, setFilter] = useState<JournalFilter>({});
+  const [filter, setFilter] = useState(NO_FILTER);
   const shown = useMemo(() => matching(treatments, filter), [treatments, filter]);
 
   function add() {
     // A filter that hid the new row would make it look lost.
-    setFilter({});
+    setFilter(NO_FILTER);
     navigation.navigate("Entry");
   }
 
@@ -74,7 +76,7 @@ export default function JournalScreen() {
             <Button
               kind="secondary"
               label={t("journal.clearFilters")}
-              onPress={() => setFilter({})}
+              onPress={() => setFilter(NO_FILTER)}
             />
           </EmptyState>
         }
