@@ -1,5 +1,8 @@
 import { useRef, useState } from "react";
 
+/** A job that is over sooner shows no spinner, which would only flash. */
+const NOTICEABLE_MS = 150;
+
 /** Runs one job at a time. A tap that comes while one is running is dropped, not queued. */
 export function useBusy() {
   const running = useRef(false);
@@ -8,10 +11,11 @@ export function useBusy() {
   async function run(job: () => Promise<unknown>) {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    const timer = setTimeout(() => setBusy(true), NOTICEABLE_MS);
     try {
       await job();
     } finally {
+      clearTimeout(timer);
       running.current = false;
       setBusy(false);
     }
