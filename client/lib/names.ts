@@ -6,7 +6,8 @@ export function byName(a: { name: string }, b: { name: string }) {
   return collator.compare(a.name, b.name);
 }
 
-export const tidy = (text: string) => text.trim().replace(/\s+/g, " ");
+/** Pasted text may bring line breaks and invisible characters with it. */
+export const tidy = (text: string) => text.replace(/[\s\0-\x1f\u200b]+/g, " ").trim();
 
 /** Equal for names that differ only in letter case or spacing. */
 export const nameKey = (name: string) => tidy(name).normalize().toLowerCase();

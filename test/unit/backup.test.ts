@@ -76,6 +76,12 @@ describe("format 1, which every later version must open", () => {
     expect(readBackup(JSON.stringify(json))).toEqual({ reason: "damaged", place });
   });
 
+  test("with an instant rewritten in local time restores alike", () => {
+    const local = text.replaceAll("2027-01-08T10:00:00.000Z", "2027-01-08T11:00:00+01:00");
+    expect(local).not.toBe(text);
+    expect(readBackup(local)).toEqual(readBackup(text));
+  });
+
   test("with letters lost to another encoding is refused", () => {
     expect(readBackup(JSON.stringify(JSON.parse(text)).replace("ł", "\ufffd")).reason).toBe(
       "cutOff",

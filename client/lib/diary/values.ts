@@ -86,4 +86,9 @@ export const day = required(readDay);
 
 export const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 
-export const instant = v.pipe(v.string(), v.isoTimestamp());
+/** Always in UTC with milliseconds, so that instants sort as text. */
+export const instant = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.transform((text) => (/T[\d:]+\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString())),
+);
