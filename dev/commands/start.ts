@@ -34,6 +34,8 @@ command(async () => {
     EXPO_PUBLIC_PDF_SERVICE: url,
     // Otherwise the CLI downloads its debugger and announces itself on the network.
     EXPO_UNSTABLE_HEADLESS: "1",
+    // Metro cannot serve a lazy chunk from outside dev/, which is where every screen lives.
+    EXPO_NO_METRO_LAZY: "1",
   });
   server.close();
 });

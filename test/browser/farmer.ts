@@ -6,7 +6,7 @@ import { storedForm } from "../../dev/sample/memoryStorage";
 import { readPdf } from "../support/pdf";
 
 /** Uses the app as a farmer does: by what is written on the screen. */
-class Farmer {
+export class Farmer {
   taps = 0;
 
   constructor(readonly page) {}
