@@ -4,6 +4,7 @@ import { Montserrat_600SemiBold } from "@expo-google-fonts/montserrat/600SemiBol
 import { Montserrat_700Bold } from "@expo-google-fonts/montserrat/700Bold";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorBoundary } from "@/components/ErrorBoundary";
@@ -26,6 +27,8 @@ export function App({ services }: { services: Services }) {
   const runtime = runtimeFor(services);
   // Should the fonts fail, the records are still worth showing in the system's.
   const [fontsAreReady, fontFailure] = useFonts(FONTS);
+  // Swiping the app away on Android unmounts it, but may leave its process and stores alive.
+  useEffect(() => () => void runtime.cruiseStore.stop(), [runtime]);
 
   return (
     <RuntimeContext value={runtime}>

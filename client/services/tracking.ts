@@ -12,6 +12,7 @@ const TASK = "miedza-cruise";
 
 const inTurn = createQueue();
 let owner: FixListener | undefined;
+let askedToNotify = false;
 
 /**
  * The system keeps the task after a swipe, a kill or a reboot. Should stopping fail, the task's next
@@ -37,8 +38,10 @@ void endUnowned();
 
 export const track: LocationService["track"] = (listener, notice) =>
   inTurn(async () => {
-    if (Platform.OS === "android" && Platform.Version >= 33) {
-      // A refusal hides the notification; the service runs all the same.
+    if (Platform.OS === "android" && Platform.Version >= 33 && !askedToNotify) {
+      // Once a launch: asking pauses the app, and each return retries a refused task. A refusal only
+      // hides the notification.
+      askedToNotify = true;
       await PermissionsAndroid.request("android.permission.POST_NOTIFICATIONS");
     }
     await Location.startLocationUpdatesAsync(TASK, {

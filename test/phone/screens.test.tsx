@@ -1,5 +1,6 @@
 /** The app in React Native's own components, for what a browser cannot bring about. */
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { App } from "@/App";
 import * as appearance from "@/contexts/AppearanceContext";
@@ -112,4 +113,34 @@ test("a fix draws only the readout again, and the Journal never asks for locatio
   act(() => receive([{ time: 1, ageMs: 0, speedMps: 2.5, accuracyM: 5 }]));
   expect(screen.getByText("9.0")).toBeOnTheScreen();
   expect(renders).toHaveBeenCalledTimes(1);
+});
+
+test("the dose's unit is changed with the platform's own control", async () => {
+  await launch();
+  await press(/N 51 kg/);
+  await press(/Edit/);
+  fireEvent.changeText(await screen.findByLabelText("Dose"), "0,2");
+  if (Platform.OS === "ios") {
+    await press("Unit: kg/ha");
+    await press("t/ha", "radio");
+  } else {
+    fireEvent(screen.getByLabelText("Unit"), "valueChange", "tPerHa");
+  }
+  expect(await screen.findByText("68 kg N/ha")).toBeOnTheScreen();
+});
+
+test("swiping the app away ends its session", async () => {
+  const stopTracking = jest.fn();
+  const lend = async () => jest.fn();
+  await launch({
+    location: { check: async () => "granted", watch: lend, track: async () => stopTracking },
+    sound: { open: lend, play: lend },
+    keepAwake: lend,
+  });
+  await press(/Speed/, "tab");
+  await press("Start");
+  expect(stopTracking).not.toHaveBeenCalled();
+  await screen.unmountAsync();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(stopTracking).toHaveBeenCalled();
 });
