@@ -10,11 +10,17 @@ const ICONS = {
   accent: "check-circle-outline",
 } as const;
 
-export function Notice({ text, tone = "notice" }: { text: string; tone?: keyof typeof ICONS }) {
+interface Props {
+  text: string;
+  tone?: keyof typeof ICONS;
+  numberOfLines?: number;
+}
+
+export function Notice({ text, tone = "notice", numberOfLines }: Props) {
   return (
     <View role={tone === "accent" ? undefined : "alert"} aria-live="polite" style={layout.row}>
       <Icon name={ICONS[tone]} size={20} tone={tone} />
-      <Text type="note" tone={tone} style={layout.fill}>
+      <Text numberOfLines={numberOfLines} type="note" tone={tone} style={layout.fill}>
         {text}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import type { Polish } from "./languages";
 export const en = {
   title: "Backup",
   save: "Save a backup",
-  last: "Last made {{date}}",
+  last: "Last file made {{date}}",
   never: "None yet. Keep one outside the phone.",
   saveFailed: "Could not make the backup. Try again.",
   restore: "Restore from a backup",
@@ -47,7 +47,7 @@ export const en = {
 export const pl: Polish<typeof en> = {
   title: "Kopia zapasowa",
   save: "Zapisz kopię",
-  last: "Ostatnia z {{date}}",
+  last: "Ostatni plik utworzono {{date}}",
   never: "Jeszcze jej nie ma. Trzymaj ją poza telefonem.",
   saveFailed: "Nie udało się utworzyć kopii. Spróbuj ponownie.",
   restore: "Przywróć z kopii",

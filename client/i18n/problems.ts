@@ -18,11 +18,11 @@ export const en = {
   longName: "Use at most 120 characters.",
   longNotes: "Use at most 2000 characters.",
   nameTaken: "This name is already in use.",
-  notADate: "Write the date as day.month.year, such as 15.03.2026.",
+  notADate: "Write the date as day.month.year with the full year, such as 15.03.2026.",
   noSuchDay: "That month has no such day.",
   future: "The date cannot be later than tomorrow.",
   endBeforeStart: "The end is before the start.",
-  notATime: "Write the time as 19:30.",
+  notATime: "Write the time as 19:30 or 1930.",
   notBbch: "A BBCH stage is 00 to 99, such as 31 or 30-32.",
   notEppo: "An EPPO code has 5 or 6 letters, such as TRZAW.",
   fieldRequired: "Choose at least one field.",
@@ -30,6 +30,7 @@ export const en = {
   fertilizerRequired: "Choose the fertilizer.",
   productRequired: "Choose at least one product.",
   linkRequired: "On a steep slope, choose the natural fertilizer that was ploughed in.",
+  linkMisfits: "The linked fertilizer went on later or elsewhere. Correct the date or the link.",
   linkMissesField: "This fertilizer did not go on every steep field here. Log those separately.",
 };
 
@@ -51,11 +52,11 @@ export const pl: Polish<typeof en> = {
   longName: "Użyj najwyżej 120 znaków.",
   longNotes: "Użyj najwyżej 2000 znaków.",
   nameTaken: "Ta nazwa jest już zajęta.",
-  notADate: "Wpisz datę jako dzień.miesiąc.rok, np. 15.03.2026.",
+  notADate: "Wpisz datę jako dzień.miesiąc.rok z pełnym rokiem, np. 15.03.2026.",
   noSuchDay: "W tym miesiącu nie ma takiego dnia.",
   future: "Data nie może być późniejsza niż jutro.",
   endBeforeStart: "Koniec wypada przed początkiem.",
-  notATime: "Wpisz godzinę jako 19:30.",
+  notATime: "Wpisz godzinę jako 19:30 lub 1930.",
   notBbch: "Faza BBCH to liczba od 00 do 99, np. 31 lub 30-32.",
   notEppo: "Kod EPPO ma 5 lub 6 liter, np. TRZAW.",
   fieldRequired: "Wybierz co najmniej jedno pole.",
@@ -63,6 +64,7 @@ export const pl: Polish<typeof en> = {
   fertilizerRequired: "Wybierz nawóz.",
   productRequired: "Wybierz co najmniej jeden środek.",
   linkRequired: "Przy dużym nachyleniu wskaż przyorany nawóz naturalny.",
+  linkMisfits: "Powiązany nawóz wywieziono później lub gdzie indziej. Popraw datę lub powiązanie.",
   linkMissesField: "Ten nawóz nie trafił na każde z wybranych stromych pól. Zapisz je osobno.",
 };
 

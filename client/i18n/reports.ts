@@ -36,7 +36,7 @@ export const en = {
   shareFailed: "Could not share the file. Try again.",
   printFailed: "Could not print. Try again or share the file.",
   checkTitle: "Check before printing",
-  allClear: "The check found nothing missing or over its limits.",
+  allClear: "The check found nothing to query.",
   limitReading:
     "The law does not say how the 170 kg is counted. Miedza counts it per field and calendar year, with digestate.",
   notJudged: "Miedza does not check application windows or crops' maximum doses.",
@@ -51,13 +51,14 @@ export const en = {
     naturalDose: "{{kg}} kg N/ha in one natural dose; the limit is 170",
     naturalYear: "{{kg}} kg N/ha from natural fertilizer in {{year}}; the limit is 170",
     noAuthorisation: "The authorisation number is missing",
+    unlikelyDose: "{{kg}} kg N/ha in one dose: check the dose and its unit",
     noParcel: "The parcel number is missing",
   },
 };
 
 export const pl: Polish<typeof en> = {
   journal: "Ewidencja",
-  journals: { field: "Polowy", nitrogen: "Azot", protection: "Ochrona" },
+  journals: { field: "Zabiegi", nitrogen: "Azot", protection: "Ochrona" },
   titles: {
     field: "Dziennik polowy",
     nitrogen: "Ewidencja azotu",
@@ -73,7 +74,7 @@ export const pl: Polish<typeof en> = {
   to: "Do",
   allFields: "Wszystkie pola",
   done: "Gotowe",
-  rows: "Wiersze",
+  rows: "Pozycje",
   emptyTitle: "Brak wpisów w tym zakresie",
   emptyMessage: "Wybierz inny okres lub inne pola.",
   preview: "Podgląd PDF",
@@ -93,7 +94,7 @@ export const pl: Polish<typeof en> = {
   shareFailed: "Nie udało się udostępnić pliku. Spróbuj ponownie.",
   printFailed: "Nie udało się wydrukować. Spróbuj ponownie lub udostępnij plik.",
   checkTitle: "Sprawdź przed wydrukiem",
-  allClear: "Sprawdzenie nie wykazało braków ani przekroczeń.",
+  allClear: "Brak uwag do tych wpisów.",
   limitReading:
     "Ustawa nie mówi, jak liczyć 170 kg. Miedza liczy je na pole i rok kalendarzowy, z pofermentem.",
   notJudged: "Miedza nie sprawdza terminów stosowania ani maksymalnych dawek dla upraw.",
@@ -108,6 +109,7 @@ export const pl: Polish<typeof en> = {
     naturalDose: "{{kg}} kg N/ha w jednej dawce nawozu naturalnego; limit to 170",
     naturalYear: "{{kg}} kg N/ha z nawozów naturalnych w {{year}} r.; limit to 170",
     noAuthorisation: "Brakuje numeru zezwolenia",
+    unlikelyDose: "{{kg}} kg N/ha w jednej dawce: sprawdź dawkę i jednostkę",
     noParcel: "Brakuje numeru działki",
   },
 };

@@ -72,7 +72,7 @@ export const pl: Polish<typeof en> = {
   stop: "Stop",
   logWork: "Zapisz tę pracę",
   running: "Tempomat włączony",
-  notificationBody: "Miedza da sygnał, gdy odejdziesz od zadanej prędkości.",
+  notificationBody: "Miedza da sygnał, gdy prędkość odbiegnie od zadanej.",
   screenOnly: "Brak zgody na pracę w tle: działa tylko na ekranie.",
   readout: "Aktualna prędkość",
   settingsNotSaved: "Ustawienie działa, ale nie udało się go zapisać.",
@@ -80,13 +80,14 @@ export const pl: Polish<typeof en> = {
     "Dwa wysokie sygnały: za szybko. Jeden niski: za wolno. Wznoszący się dzwonek: prędkość znów jest dobra.",
   access: {
     unasked: {
-      title: "Prędkość mierzy GPS",
+      title: "Pomiar prędkości z GPS",
       message: "Do pomiaru potrzebna jest lokalizacja. Miedza nie zapisuje ani nie wysyła pozycji.",
       action: "Zezwól na lokalizację",
     },
     denied: {
       title: "Brak zgody na lokalizację",
-      message: "Prędkość mierzy GPS, więc zezwól Miedzy na lokalizację w ustawieniach telefonu.",
+      message:
+        "Prędkość pochodzi z GPS, więc zezwól Miedzy na lokalizację w ustawieniach telefonu.",
       action: "Otwórz ustawienia",
     },
     approximate: {

@@ -15,16 +15,19 @@ export const nameKey = (name: string) => tidy(name).normalize().toLowerCase();
 export const sameName = (a = "", b = "") => a === b || nameKey(a) === nameKey(b);
 
 /** Like `nameKey`, and blind to Polish marks too. */
-export const searchKey = (text: string) =>
+const searchKey = (text: string) =>
   nameKey(text)
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/ł/g, "l");
 
+/** A search key without its words' endings, so that "ziemniaki" is "Ziemniak". */
+export const stemsOf = (text: string) => searchKey(text).replace(/(\w{3})[aeiouy]+\b/g, "$1");
+
 /** Keeps the items whose text holds every word of the query: "laka" finds "Łąka". */
 export function search<T>(items: readonly T[], query: string, textOf: (item: T) => string) {
   if (!query.trim()) return items;
-  const words = searchKey(query).split(" ");
+  const words = stemsOf(query).split(" ");
   return items.filter((item) => {
     const text = searchKey(textOf(item));
     return words.every((word) => text.includes(word));

@@ -63,7 +63,7 @@ export interface PrinterService {
   print(file: LocalFile): Promise<Handover>;
 }
 
-export interface Letter {
+interface Letter {
   subject: string;
   recipient?: string;
   attachment?: LocalFile;

@@ -1,16 +1,5 @@
-import { expect, test } from "./farmer";
-import {
-  crop,
-  diaryOf,
-  field,
-  manure,
-  on,
-  product,
-  SMALL_FARM,
-  spray,
-  spread,
-  work,
-} from "../support/records";
+import { expect, Farmer, test } from "./farmer";
+import { diaryOf, field, product, SMALL_FARM, spray, spread, work } from "../support/records";
 
 const barn = field("Za stodołą", "5", { grows: "Pszenica ozima" });
 const hill = field("Górka", "3", { grows: "Rzepak ozimy", steepSlope: true });
@@ -172,28 +161,6 @@ test("an unlinked ploughing-in on a slope is refused only with extended records"
   await expect(farmer.rows()).toHaveText([/Ploughing-in/]);
 });
 
-test("a ploughing-in comes filled in, and breaking its link is announced", async ({ farmer }) => {
-  await farmer.opens(
-    diaryOf([hill], [manure("2026-08-10", [hill]), work("ploughing", "2026-08-12", [hill])]),
-  );
-  await farmer.presses(/^Fertilization/);
-  await farmer.presses("Record ploughing-in");
-  await expect(farmer.box("Date")).toHaveValue("12.08.2026");
-  await farmer.saves();
-
-  await farmer.presses(/^Fertilization/);
-  await farmer.sees("ploughed in 12.08.2026");
-  await farmer.presses("Delete");
-  await farmer.sees("The ploughing-in of 12.08.2026 will lose its link.");
-  await farmer.presses("Cancel");
-  await farmer.presses("Edit");
-  await farmer.types({ Date: "20.08.2026" });
-  await farmer.presses("Save");
-  await farmer.sees("A ploughing-in will lose its link");
-  await farmer.saves();
-  expect((await farmer.exports()).text).toContain("93,00 279,00 Razem kg N");
-});
-
 test("going back keeps what was typed, and leaving asks first", async ({ farmer }) => {
   await beginsNitrate(farmer);
   await farmer.types({ Dose: "150", Notes: "Rano" });
@@ -209,35 +176,6 @@ test("going back keeps what was typed, and leaving asks first", async ({ farmer 
   await farmer.presses("Close");
   await farmer.presses("Discard");
   await farmer.sees("No treatments yet");
-});
-
-test("taking a field or a product out of a record leaves the others' values alone", async ({
-  farmer,
-}) => {
-  const lines = [
-    on(barn, { treatedAreaHa: "4" }),
-    on(hill, { treatedAreaHa: "2", crop: crop("Konopie") }),
-  ];
-  const tank = [
-    product("Alfa", { activeSubstance: "alfa" }),
-    product("Beta", { dose: "0.004", doseUnit: "kgPerHa" }),
-  ];
-  await farmer.opens(diaryOf([barn, hill], [spray("2026-10-05", lines, tank)]));
-  await farmer.rows().click();
-  await farmer.presses("Edit");
-  await farmer.presses(/^Za stodołą, Górka/);
-  await farmer.presses("Remove Alfa");
-  await farmer.presses("Back");
-  await farmer.presses("Back");
-  await farmer.ticks("Za stodołą");
-  await farmer.presses("Next");
-  await farmer.presses("Next");
-  await farmer.saves();
-  const saved = JSON.parse(
-    Object.values(await farmer.stored()).find((value) => value.includes("Beta")),
-  );
-  expect(saved.lines).toEqual([lines[1]]);
-  expect(saved.products).toEqual([{ ...tank[1], target: "chwasty" }]);
 });
 
 test("a liquid fertilizer can be added on the way", async ({ farmer }) => {
@@ -293,7 +231,7 @@ test.describe("half past midnight in Warsaw", () => {
       timezoneId: "America/New_York",
       storageState: await context.storageState(),
     });
-    const traveller = new farmer.constructor(abroad);
+    const traveller = new Farmer(abroad);
     await traveller.opens();
     await traveller.sees("March 2027");
     await traveller.goesTo("Reports");

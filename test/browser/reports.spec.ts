@@ -76,7 +76,7 @@ test("each check opens the form that settles it", async ({ farmer }) => {
   await farmer.presses("Winter wheat");
   await farmer.saves();
   await farmer.presses(/^102 kg N\/ha in one mineral dose/);
-  await farmer.sees("Górka: 102 kg N/ha in one mineral dose");
+  await farmer.sees("the limit is 100 (Górka)");
   await farmer.types({ Dose: "200" });
   await farmer.saves();
   await farmer.presses(/^No ploughing-in/);

@@ -1,4 +1,4 @@
-import { expect, test } from "./farmer";
+import { expect, Farmer, test } from "./farmer";
 
 test.use({
   locale: "pl-PL",
@@ -95,7 +95,7 @@ test("a season on a mixed farm, in Polish, from manure to a new phone", async ({
     await owner.presses("Zakres dat");
     await owner.types({ Do: "05.08.2027" });
     await owner.presses("Gotowe");
-    for (const name of ["Azot", "Ochrona", "Polowy"]) {
+    for (const name of ["Azot", "Ochrona", "Zabiegi"]) {
       await owner.picks(name);
       await owner.presses("Podgląd PDF");
       texts[name] = (await owner.getsPdf("Udostępnij")).text;
@@ -110,14 +110,14 @@ test("a season on a mixed farm, in Polish, from manure to a new phone", async ({
   expect(before.Ochrona).toContain(
     "Pszenica ozima EPPO TRZAW 3,50 Chwastex zezw. R-901/2022 0,25 l/ha miotła 12",
   );
-  expect(before.Polowy).toMatch(/Głębokość: 25 cm.*Zbieranie kamieni.*Plon: 7,4 t\/ha/);
+  expect(before.Zabiegi).toMatch(/Głębokość: 25 cm.*Zbieranie kamieni.*Plon: 7,4 t\/ha/);
 
   await farmer.goesTo("Gospodarstwo");
   const backup = await farmer.downloads(/^Zapisz kopię/);
   expect(backup.name).toBe("miedza-kopia-2027-08-05.json");
-  await farmer.sees("Ostatnia z 05.08.2027");
+  await farmer.sees("Ostatni plik utworzono 05.08.2027");
 
-  const moved = new farmer.constructor(await browser.newPage());
+  const moved = new Farmer(await browser.newPage());
   await moved.page.clock.setSystemTime("2027-08-05T19:00:00+02:00");
   await moved.opens();
   await moved.offersFile(backup.bytes, "Przywróć z kopii");

@@ -2,21 +2,15 @@ import { cropOn, withCurrentCrop } from "@/lib/diary/cropHistory";
 import { dayOf } from "@/lib/diary/days";
 import { presetFertilizers } from "@/lib/diary/fertilizer";
 import { TREATMENT_TYPES } from "@/lib/diary/treatment";
-import {
-  chooseCrop,
-  chooseFertilizer,
-  chooseFields,
-  chooseType,
-  doAgain,
-  moveTo,
-  ploughIn as followUp,
-} from "@/lib/entry/autofill";
-import { blankDraft, draftOf } from "@/lib/entry/draft";
+import { chooseCrop, chooseFields, chooseType, ploughIn as followUp } from "@/lib/entry/autofill";
+import { draftOf } from "@/lib/entry/draft";
+import { chooseFertilizer, doAgain } from "@/lib/entry/materials";
 import { recentJobs } from "@/lib/entry/recentJobs";
 import { judgeDraft } from "@/lib/entry/rules";
 import { WORDING } from "@/lib/wording";
 
 import { generateDiary } from "../../dev/sample/generate";
+import { answered, TODAY } from "../support/drafts";
 import {
   crop,
   diaryOf,
@@ -29,18 +23,11 @@ import {
   work,
 } from "../support/records";
 
-const TODAY = "2027-01-08";
 const { number } = WORDING.pl;
 const wheat = field("Długie", "2", { grows: "Pszenica ozima" });
 const meadow = field("Łąka", "2", { grows: "Łąka" });
 const hill = field("Górka", "3", { steepSlope: true });
 const preset = (id) => presetFertilizers().find((each) => each.id === id);
-
-const answered = (diary, ...answers) =>
-  answers.reduce(
-    (draft, answer) => ({ ...draft, ...answer({ diary, draft, day: TODAY, number }) }),
-    blankDraft("new", new Date(`${TODAY}T12:00`)),
-  );
 
 test("every type of record goes through the form unchanged", () => {
   const diary = generateDiary({ treatments: 300, seed: 5 });
@@ -111,8 +98,7 @@ describe("the crop offered", () => {
 
   test("follows the date unless the farmer chose it", () => {
     const moved = (...answers) =>
-      answered(diary, chooseFields([wheat.id]), ...answers, moveTo("2026-05-01")).lines[0].crop
-        .name;
+      answered(diary, chooseFields([wheat.id]), ...answers, "2026-05-01").lines[0].crop.name;
     expect(moved()).toBe("Pszenica ozima");
     expect(moved(chooseCrop(crop("Owies"), [on(wheat)]))).toBe("Owies");
   });
@@ -154,7 +140,7 @@ describe("a ploughing-in", () => {
     const diary = diaryOf([wheat], [first, second, ...others]);
     const answers = [chooseFields([wheat.id]), chooseType("ploughingIn")];
     expect(answered(diary, ...answers).fertilizationId).toBe(first.id);
-    expect(answered(diary, ...answers, moveTo("2026-07-31")).fertilizationId).toBe("");
+    expect(answered(diary, ...answers, "2026-07-31").fertilizationId).toBe("");
   });
 
   test("must cover each of its steep fields with the link", () => {

@@ -59,6 +59,12 @@ describe("limits", () => {
     ["mineral N beside natural", [natural(170), mineral(90, flat)], undefined],
     ["100 mineral on a slope", [mineral(100, steep)], undefined],
     ["101 mineral on a slope", [mineral(101, steep)], "steepDose 101"],
+    [
+      "a crop area typed too large",
+      [natural(171, on(flat, { cropAreaHa: "40" }))],
+      "naturalYear 171",
+    ],
+    ["a mineral dose in the wrong unit", [mineral(51000, flat)], "unlikelyDose 51000"],
     ["101 mineral on flat land", [mineral(101, flat)], undefined],
   ])("%s", (_, treatments, expected) => {
     const shrunkSince = { ...flat, areaHa: "1" };

@@ -77,7 +77,13 @@ describe("times", () =>
   }));
 
 describe("stages", () =>
-  cases(bbchStage, { 5: "05", "bbch 31": "31", "30 – 32": "30-32", 100: "notBbch" }));
+  cases(bbchStage, {
+    5: "05",
+    "bbch 31": "31",
+    "30 – 32": "30-32",
+    "30,32": "30-32",
+    100: "notBbch",
+  }));
 
 describe("EPPO codes", () => cases(eppoCode, { " trzaw": "TRZAW", TRZ: "notEppo" }));
 
@@ -96,6 +102,9 @@ test("names are compared, searched and sorted as Polish", () => {
   expect(sameName(" ŁĄKA  duża", "łąka duża".normalize("NFD"))).toBe(true);
   expect(sameName("Laka", "Łąka")).toBe(false);
   expect(search(["Łąka za Źródłem", "Las"], "zrodl LAKA", String)).toEqual(["Łąka za Źródłem"]);
+  const crops = ["Ziemniak", "Burak cukrowy", "Jabłoń", "Łąka"];
+  const plurals = ["ziemniaki", "buraki cukrowe", "jabłonie", "łąki"];
+  expect(plurals.flatMap((typed) => search(crops, typed, String))).toEqual(crops);
   const sorted = ["Las", "Łąka", "Pole 2", "Pole 10", "Zagon", "Źródło", "Żwir"].map((name) => ({
     name,
   }));

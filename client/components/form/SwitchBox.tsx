@@ -8,7 +8,18 @@ export function SwitchBox<Typed extends FieldValues>({
   name,
   label,
   hint,
-}: BoxProps<Typed>) {
+  onChosen,
+}: BoxProps<Typed> & { onChosen?(): void }) {
   const { value, onChange } = useController({ control, name }).field;
-  return <SwitchRow title={label} detail={hint} checked={value} onPress={() => onChange(!value)} />;
+  return (
+    <SwitchRow
+      title={label}
+      detail={hint}
+      checked={value}
+      onPress={() => {
+        onChange(!value);
+        onChosen?.();
+      }}
+    />
+  );
 }

@@ -5,7 +5,7 @@
 const IN_STEP_MS = 500;
 const PROOF = 3;
 
-export interface Delivery {
+interface Delivery {
   /** The newest fix's stamp. */
   time: number;
   /** The phone's clock on arrival. */
@@ -14,7 +14,7 @@ export interface Delivery {
   uptime: number;
 }
 
-export interface ClockOffset {
+interface ClockOffset {
   deliveries: Delivery[];
   offsetMs?: number;
 }

@@ -1,5 +1,5 @@
 /** What the forms offer to choose from. "Recent" is always read off the diary, never stored. */
-import { distinctBy, findById, memoize } from "@/lib/collections";
+import { distinctBy, findById, groupBy, memoize } from "@/lib/collections";
 import { byName, nameKey } from "@/lib/names";
 
 import { type Crop, presetCrops } from "./crop";
@@ -19,8 +19,8 @@ function leadWith<T extends { id: string }>(ids: string[], items: T[]): T[] {
   return distinctBy([...leaders, ...items], idOf);
 }
 
-const applications = memoize((treatments: Treatment[]) =>
-  treatments.filter(isSpreading).map(({ application }) => application),
+const spreadings = memoize((treatments: Treatment[]) =>
+  groupBy(treatments.filter(isSpreading), ({ application }) => application.fertilizer.id),
 );
 
 const productUses = memoize((treatments: Treatment[]) =>
@@ -29,7 +29,7 @@ const productUses = memoize((treatments: Treatment[]) =>
 
 export const fertilizersByUse = memoize((diary: Diary): Fertilizer[] =>
   leadWith(
-    [...applications(diary.treatments).map((use) => use.fertilizer.id), ...COMMON_FERTILIZERS],
+    [...spreadings(diary.treatments).keys(), ...COMMON_FERTILIZERS],
     [...[...diary.fertilizers].sort(byName), ...presetFertilizers()],
   ),
 );
@@ -48,10 +48,17 @@ export const cropsByUse = memoize((diary: Diary): Crop[] => {
   return distinctBy(spellings, (crop) => nameKey(crop.name));
 });
 
-export const lastApplicationOf = (diary: Diary, { id, nUnit }: Fertilizer) =>
-  applications(diary.treatments).find(
-    ({ fertilizer }) => fertilizer.id === id && fertilizer.nUnit === nUnit,
-  );
+export const lastSpreadingOf = (diary: Diary, { id, nUnit }: Fertilizer) =>
+  spreadings(diary.treatments)
+    .get(id)
+    ?.find(({ application }) => application.fertilizer.nUnit === nUnit);
+
+/** The N content of the last use, unless the farmer has corrected it in the list since. */
+export function presentNContent(diary: Diary, fertilizer: Fertilizer) {
+  const last = lastSpreadingOf(diary, fertilizer);
+  const { nContent, nContentSetAt = "" } = fertilizer;
+  return last && last.createdAt > nContentSetAt ? last.application.nContent : nContent;
+}
 
 export const lastUseOf = (diary: Diary, { id }: Product) =>
   findById(productUses(diary.treatments), id);

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { searchKey } from "@/lib/names";
+import { stemsOf } from "@/lib/names";
 
 import { eppoCode, name, optional, required } from "./values";
 import presets from "../../../assets/crops.json";
@@ -19,6 +19,6 @@ export const isPerennial = (crop?: Crop) => Boolean(crop && presetNamed.get(crop
 
 export const isGrassland = (crop?: Crop) => Boolean(crop && presetNamed.get(crop.name)?.grassland);
 
-/** Whether the typed text is this crop's name in either language, marks and case aside. */
+/** Whether the typed text is this crop's name in either language, marks, case and endings aside. */
 export const isCalled = (crop: Crop, typed: string) =>
-  [crop.name, englishCropName(crop)].map(searchKey).includes(searchKey(typed));
+  [crop.name, englishCropName(crop)].map(stemsOf).includes(stemsOf(typed));

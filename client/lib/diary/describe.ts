@@ -13,7 +13,11 @@ import { isSpreading, type Line, type Spreading, type Treatment } from "./treatm
 export const joinParts = (parts: (string | false | undefined)[], separator = " · ") =>
   parts.filter(Boolean).join(separator);
 
-export function fieldNames(diary: Pick<Diary, "fields">, lines: Line[], limit = 2) {
+export function fieldNames(
+  diary: Pick<Diary, "fields">,
+  lines: Pick<Line, "fieldId">[],
+  limit = 2,
+) {
   const names = lines.slice(0, limit).map((line) => fieldOf(diary, line).name);
   return names.join(", ") + (lines.length > limit ? ` +${lines.length - limit}` : "");
 }

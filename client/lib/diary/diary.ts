@@ -42,7 +42,7 @@ export const COLLECTIONS = ["fields", "fertilizers", "products", "treatments", "
 
 export type Collection = (typeof COLLECTIONS)[number];
 export type RecordOf<C extends Collection> = v.InferOutput<(typeof RECORD_SCHEMAS)[C]>;
-export type Collections = { [C in Collection]: RecordOf<C>[] };
+type Collections = { [C in Collection]: RecordOf<C>[] };
 
 /** Everything the farmer keeps. It is never mutated, and its treatments are newest first. */
 export interface Diary extends Collections {

@@ -3,7 +3,7 @@ import * as v from "valibot";
 import type { Problem } from "@/i18n/problems";
 
 import { type Decimal, readDecimal } from "./decimal";
-import { between, id, name, optional, positive, required } from "./values";
+import { between, id, instant, name, optional, positive, required } from "./values";
 import presets from "../../../assets/fertilizers.json";
 
 export const CATEGORIES = [
@@ -48,7 +48,11 @@ const fitsUnit = (nContent: Decimal | undefined, nUnit: NUnit) =>
 const tooMuchN = (nUnit: NUnit): Problem => (nUnit === "percent" ? "percentRange" : "contentRange");
 
 export const fertilizerSchema = v.pipe(
-  v.strictObject({ ...identity, nContent: optional(readDecimal) }),
+  v.strictObject({
+    ...identity,
+    nContent: optional(readDecimal),
+    nContentSetAt: v.optional(instant),
+  }),
   v.forward(
     v.check(
       ({ nContent, nUnit }) => fitsUnit(nContent, nUnit),

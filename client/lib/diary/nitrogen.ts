@@ -30,7 +30,7 @@ export const averagedOver = (areaHa: Decimal, line: Treated, perHa: Big) =>
 
 export const averagedOverField = (line: Line, perHa: Big) =>
   averagedOver(
-    Number(line.fieldAreaHa) > Number(line.cropAreaHa) ? line.fieldAreaHa : line.cropAreaHa,
+    Number(line.fieldAreaHa) > Number(line.treatedAreaHa) ? line.fieldAreaHa : line.treatedAreaHa,
     line,
     perHa,
   );

@@ -10,9 +10,11 @@ import { isSpreading, type Spreading, spreadsNatural } from "./treatment";
 
 const NATURAL_KG_PER_HA = 170;
 const STEEP_MINERAL_KG_PER_HA = 100;
+/** No law sets this. A dose above it is most likely in the wrong unit or has a zero too many. */
+const LIKELY_MINERAL_KG_PER_HA = 400;
 
 export interface Excess {
-  kind: "steepDose" | "naturalDose" | "naturalYear";
+  kind: "steepDose" | "unlikelyDose" | "naturalDose" | "naturalYear";
   field: Field;
   year: number;
   kgPerHa: Big;
@@ -33,7 +35,9 @@ export function excessOf(
     roundNitrogen(kgPerHa).gt(limit) ? { kind, field, year, kgPerHa } : undefined;
 
   if (!isNatural(treatment.application.fertilizer)) {
-    return field.steepSlope ? over(STEEP_MINERAL_KG_PER_HA, "steepDose", perHa) : undefined;
+    return field.steepSlope
+      ? over(STEEP_MINERAL_KG_PER_HA, "steepDose", perHa)
+      : over(LIKELY_MINERAL_KG_PER_HA, "unlikelyDose", perHa);
   }
   const otherDoses = historyOf(diary, field.id).flatMap(({ treatment: other, line }) =>
     isSpreading(other) &&

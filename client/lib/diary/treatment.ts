@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import type { Problem } from "@/i18n/problems";
-import { ascending } from "@/lib/collections";
+import { ascending, distinctBy } from "@/lib/collections";
 
 import { cropSchema } from "./crop";
 import type { Day } from "./days";
@@ -108,6 +108,12 @@ export const spreadsNatural = (treatment: Treatment) =>
 
 export const covers = ({ lines }: { lines: Line[] }, fieldId: string) =>
   lines.some((line) => line.fieldId === fieldId);
+
+export const cropsOf = (lines: Line[]) =>
+  distinctBy(
+    lines.flatMap(({ crop }) => crop ?? []),
+    ({ name }) => name,
+  );
 
 interface Dated {
   date: Day;

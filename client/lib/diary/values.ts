@@ -73,8 +73,8 @@ export const clockTime = matching(/^([01]?\d|2[0-3])(?:[:.,\s]*([0-5]\d))?$/, "n
   parts.map((part) => twoDigits(part)).join(":"),
 );
 
-/** One growth stage (31) or a span of them (30-32). */
-export const bbchStage = matching(/^(?:bbch ?)?(\d\d?)(?: ?[-–] ?(\d\d?))?$/i, "notBbch", (parts) =>
+/** One growth stage (31) or a span of them (30-32, or 30,32 on a keypad without a hyphen). */
+export const bbchStage = matching(/^(?:bbch ?)?(\d\d?)(?:[-–.,\s]+(\d\d))?$/i, "notBbch", (parts) =>
   parts.flatMap((part) => (part ? twoDigits(part) : [])).join("-"),
 );
 

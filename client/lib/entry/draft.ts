@@ -1,8 +1,14 @@
+import type { Crop } from "@/lib/diary/crop";
 import { type Day, dayOf, formatDay, readDay } from "@/lib/diary/days";
 import type { Decimal } from "@/lib/diary/decimal";
 import type { Application } from "@/lib/diary/fertilizer";
 import type { ProductUse } from "@/lib/diary/product";
-import type { Line, Treatment, TreatmentType } from "@/lib/diary/treatment";
+import {
+  type Line,
+  type Treatment,
+  TREATMENT_SCHEMAS,
+  type TreatmentType,
+} from "@/lib/diary/treatment";
 
 /**
  * The treatment form's boxes, as typed. It has the boxes of every type at once, so that going back
@@ -30,7 +36,20 @@ export interface Draft {
   yieldTPerHa: string;
   fertilizationId: string;
   steepSlope: boolean;
+
+  /** The offers that the farmer has answered or saved, which the app no longer changes. */
+  settled: Offer[];
+  /** The crop of the sowing that the form started from. */
+  seed?: Crop;
+  /** Kept in case the farmer comes back to them. */
+  untickedLines: Line[];
+  beforeLiming?: Draft["application"];
 }
+
+/** A value that the app fills in from the date and the fields. */
+export type Offer = "autumnSowing" | "steepSlope" | "fertilizationId" | `crop:${string}`;
+
+export const cropOffer = ({ fieldId }: Line): Offer => `crop:${fieldId}`;
 
 /** Writes a stored number the way the farmer would type it. */
 export type WriteNumber = (value: Decimal) => string;
@@ -64,6 +83,8 @@ export const blankDraft = (id: string, now: Date): Draft => ({
   yieldTPerHa: "",
   fertilizationId: "",
   steepSlope: false,
+  settled: [],
+  untickedLines: [],
 });
 
 /** Missing while the date box holds half a date. */
@@ -85,6 +106,7 @@ export function jobOf(treatment: Treatment, number: WriteNumber): Partial<Draft>
     case "sowing":
       return {
         type,
+        seed: treatment.lines[0]?.crop,
         variety: treatment.variety ?? "",
         rateKgPerHa: number(treatment.rateKgPerHa ?? ""),
       };
@@ -131,5 +153,11 @@ export function draftOf(treatment: Treatment, number: WriteNumber): Draft {
     date: formatDay(treatment.date),
     lines: treatment.lines.map((line) => typedLine(line, number)),
     yieldTPerHa: number(draft.yieldTPerHa),
+    settled: [
+      ...treatment.lines.map(cropOffer),
+      ...(["autumnSowing", "steepSlope", "fertilizationId"] as const).filter(
+        (box) => box in TREATMENT_SCHEMAS[treatment.type].entries,
+      ),
+    ],
   };
 }

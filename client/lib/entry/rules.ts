@@ -26,8 +26,11 @@ function cropProblems(diary: Diary, { type, application, lines }: Draft): Proble
 
 function linkProblems(diary: Diary, draft: Draft, date: Day): Problems {
   const { type, steepSlope, lines, fertilizationId } = draft;
-  if (type !== "ploughingIn" || !steepSlope || !needsExtendedRecords(diary.farm)) return {};
+  if (type !== "ploughingIn") return {};
   const spread = findById(linkCandidates(diary, { date, lines }), fertilizationId);
+  if (!spread && findById(diary.treatments, fertilizationId))
+    return { fertilizationId: "linkMisfits" };
+  if (!steepSlope || !needsExtendedRecords(diary.farm)) return {};
   if (!spread) return { fertilizationId: "linkRequired" };
   const missesSlope = lines.some(
     (line) => fieldOf(diary, line).steepSlope && !covers(spread, line.fieldId),

@@ -70,7 +70,7 @@ function pageHead(diary: Diary, request: ReportRequest, report: Report, inEnglis
   );
 }
 
-export interface Printout {
+interface Printout {
   html: string;
   pages: number;
 }

@@ -43,7 +43,7 @@ export interface Font {
   bold?: boolean;
 }
 
-export function textWidth(text: string, { size, bold }: Font) {
+function textWidth(text: string, { size, bold }: Font) {
   const table = bold ? BOLD : REGULAR;
   let ems = 0;
   for (const char of text) ems += table.get(char) ?? UNKNOWN_EM;

@@ -10,7 +10,12 @@ import { StepFooter, StepTitle } from "./StepFrame";
 import { TYPE_INPUTS } from "./typeInputs";
 import type { StepProps } from "./useEntry";
 
-export function DetailsStep({ entry, onBack }: StepProps & { onBack(): void }) {
+interface Props extends StepProps {
+  onBack(): void;
+  holdsSave: boolean;
+}
+
+export function DetailsStep({ entry, onBack, holdsSave }: Props) {
   const { t } = useWording();
   const { control } = entry;
   const type = entry.form.getValues("type") ?? "other";
@@ -33,6 +38,7 @@ export function DetailsStep({ entry, onBack }: StepProps & { onBack(): void }) {
       </Scroll>
       <StepFooter
         label={t("common.save")}
+        disabled={holdsSave}
         busy={entry.isBusy}
         onPress={entry.submit}
         onBack={onBack}

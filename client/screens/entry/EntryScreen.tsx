@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { Screen } from "@/components/Screen";
 import { useWording } from "@/contexts/AppearanceContext";
+import { useCooldown } from "@/hooks/useCooldown";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import type { ScreenProps } from "@/types/navigation";
 
@@ -17,6 +18,11 @@ export default function EntryScreen({ route, navigation }: ScreenProps<"Entry">)
   const entry = useEntry(route.params);
   const [step, setStep] = useState(intent === "edit" || intent === "ploughIn" ? 3 : 1);
   const goTo = (next: number) => () => setStep(next);
+  const [justPressedNext, coolDown] = useCooldown();
+  function nextToDetails() {
+    coolDown();
+    setStep(3);
+  }
   useLeaveGuard(entry, step > 1 && !intent ? goTo(step - 1) : undefined);
 
   return (
@@ -26,10 +32,16 @@ export default function EntryScreen({ route, navigation }: ScreenProps<"Entry">)
       corner={<StepDots step={step} />}
     >
       {step === 1 && (
-        <FieldsStep entry={entry} onNext={goTo(intent === "repeat" ? 3 : 2)} onJob={goTo(3)} />
+        <FieldsStep
+          entry={entry}
+          onNext={intent === "repeat" ? nextToDetails : goTo(2)}
+          onJob={goTo(3)}
+        />
       )}
-      {step === 2 && <TypeStep entry={entry} onBack={goTo(1)} onNext={goTo(3)} />}
-      {step === 3 && <DetailsStep entry={entry} onBack={goTo(2)} />}
+      {step === 2 && (
+        <TypeStep entry={entry} onBack={goTo(1)} onChosen={goTo(3)} onNext={nextToDetails} />
+      )}
+      {step === 3 && <DetailsStep entry={entry} onBack={goTo(2)} holdsSave={justPressedNext} />}
     </Screen>
   );
 }

@@ -15,7 +15,8 @@ import { useNewRecord } from "@/hooks/useNewRecord";
 import { findById } from "@/lib/collections";
 import { sortedFields } from "@/lib/diary/field";
 import { covers, type Treatment } from "@/lib/diary/treatment";
-import { chooseFields, doAgain } from "@/lib/entry/autofill";
+import { chooseFields } from "@/lib/entry/autofill";
+import { doAgain } from "@/lib/entry/materials";
 import { jobLabel, recentJobs } from "@/lib/entry/recentJobs";
 import type { Navigation } from "@/types/navigation";
 

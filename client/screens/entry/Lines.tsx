@@ -11,21 +11,15 @@ import { Row } from "@/components/Row";
 import { Text } from "@/components/Text";
 import { useWording } from "@/contexts/AppearanceContext";
 import { useDiary } from "@/hooks/useDiary";
-import { distinctBy } from "@/lib/collections";
-import { lastHarvested, NAMES_THE_CROP } from "@/lib/diary/cropHistory";
+import { NAMES_THE_CROP } from "@/lib/diary/cropHistory";
 import { readDecimal, sum } from "@/lib/diary/decimal";
 import { fieldNames, joinParts } from "@/lib/diary/describe";
 import { fieldOf } from "@/lib/diary/field";
-import type { Line, TreatmentType } from "@/lib/diary/treatment";
+import { cropsOf, type TreatmentType } from "@/lib/diary/treatment";
 import { chooseCrop } from "@/lib/entry/autofill";
 
+import { SharedCrop } from "./SharedCrop";
 import type { StepProps } from "./useEntry";
-
-const cropsOf = (lines: Line[]) =>
-  distinctBy(
-    lines.flatMap(({ crop }) => crop ?? []),
-    ({ name }) => name,
-  );
 
 /** Each field's crop and areas, folded into one summary until the farmer needs them. */
 export function Lines({ entry, type }: StepProps & { type: TreatmentType }) {
@@ -43,10 +37,9 @@ export function Lines({ entry, type }: StepProps & { type: TreatmentType }) {
   if (isOpen && !wasOpened) setOpened(true);
 
   const asksForCrop = !isOpen && (NAMES_THE_CROP.includes(type) || Boolean(cropProblem));
-  const bare = lines.filter(({ crop }) => !crop);
-  const asked = bare.length > 0 ? bare : lines;
   const treated = sum(lines.map((line) => readDecimal(line.treatedAreaHa).value ?? "0")).toFixed();
-  const cropsShownBelow = asksForCrop && bare.length === 0;
+  const cropsShownBelow =
+    asksForCrop && cropsOf(lines).length === 1 && lines.every(({ crop }) => crop);
 
   return (
     <>
@@ -61,22 +54,7 @@ export function Lines({ entry, type }: StepProps & { type: TreatmentType }) {
         trailing={<Icon name={isOpen ? "chevron-up" : "pencil-outline"} tone="secondary" />}
         onPress={() => setOpened(!isOpen)}
       />
-      {asksForCrop && (
-        <CropBox
-          label={t(
-            type === "fertilization" && bare.length > 0 ? "entry.forWhichCrop" : "labels.crop",
-          )}
-          hint={asked.length < lines.length ? fieldNames(diary, asked) : undefined}
-          crops={cropsOf(asked)}
-          unlikely={
-            type === "harvest"
-              ? []
-              : bare.flatMap(({ fieldId }) => lastHarvested(diary, fieldId, entry.day)?.name ?? [])
-          }
-          problem={cropProblem}
-          onChange={(crop) => entry.apply(chooseCrop(crop, asked))}
-        />
-      )}
+      {asksForCrop && <SharedCrop entry={entry} type={type} lines={lines} problem={cropProblem} />}
       {isOpen &&
         lines.map((line, index) => {
           const { name } = fieldOf(diary, line);

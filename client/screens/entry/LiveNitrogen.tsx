@@ -4,7 +4,7 @@ import { NitrogenFigures } from "@/components/NitrogenFigures";
 import { Notice } from "@/components/Notice";
 import { useWording } from "@/contexts/AppearanceContext";
 import { useDiary } from "@/hooks/useDiary";
-import { excessText } from "@/lib/diary/describe";
+import { excessText, fieldNames } from "@/lib/diary/describe";
 import { workOf } from "@/lib/diary/diary";
 import { nitrogenSpreadings } from "@/lib/diary/nitrogen";
 import { excessOf } from "@/lib/diary/nitrogenLimits";
@@ -20,15 +20,18 @@ export function LiveNitrogen({ entry: { control, form, day } }: StepProps) {
   const draft = { ...form.getValues(), application, lines };
   const preview = previewDraft(draft, day);
   const spreads = nitrogenSpreadings(preview ? [preview] : []);
-  const [first, ...more] = workOf(spreads).flatMap((work) => excessOf(diary, work) ?? []);
+  const excesses = workOf(spreads).flatMap((work) => excessOf(diary, work) ?? []);
   if (spreads.length === 0 && (preview || draft.type === "liming")) return null;
 
+  const where = fieldNames(
+    diary,
+    excesses.map(({ field }) => ({ fieldId: field.id })),
+    1,
+  );
   return (
     <>
-      {first && (
-        <Notice
-          text={`${first.field.name}: ${excessText(first, words)}${more.length > 0 ? ` (+${words.t("counts.fields", { count: more.length })})` : ""}`}
-        />
+      {excesses[0] && (
+        <Notice numberOfLines={3} text={`${excessText(excesses[0], words)} (${where})`} />
       )}
       <NitrogenFigures spread={spreads[0]} compact />
     </>

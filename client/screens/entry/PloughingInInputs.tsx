@@ -7,10 +7,11 @@ import { useWording } from "@/contexts/AppearanceContext";
 import { useDiary } from "@/hooks/useDiary";
 import { fieldNames, spreadingLabel } from "@/lib/diary/describe";
 import { linkCandidates } from "@/lib/diary/ploughingIn";
+import { settle } from "@/lib/entry/autofill";
 
 import type { StepProps } from "./useEntry";
 
-export function PloughingInInputs({ entry: { control, form, day } }: StepProps) {
+export function PloughingInInputs({ entry: { apply, control, form, day } }: StepProps) {
   const words = useWording();
   const { t } = words;
   const diary = useDiary();
@@ -29,7 +30,10 @@ export function PloughingInInputs({ entry: { control, form, day } }: StepProps) 
   ].map((choice) => ({
     ...choice,
     isChosen: choice.key === value,
-    choose: () => onChange(choice.key),
+    choose() {
+      onChange(choice.key);
+      apply(settle("fertilizationId"));
+    },
   }));
 
   return (
@@ -46,6 +50,7 @@ export function PloughingInInputs({ entry: { control, form, day } }: StepProps) 
       <SwitchBox
         control={control}
         name="steepSlope"
+        onChosen={() => apply(settle("steepSlope"))}
         label={t("labels.steepSlope")}
         hint={t("farm.steepHint")}
       />

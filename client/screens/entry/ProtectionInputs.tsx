@@ -13,7 +13,7 @@ import { useNewRecord } from "@/hooks/useNewRecord";
 import { findById } from "@/lib/collections";
 import { productsByUse } from "@/lib/diary/catalogue";
 import { PRODUCT_UNITS } from "@/lib/diary/product";
-import { addProduct, dropProduct } from "@/lib/entry/autofill";
+import { addProduct, dropProduct } from "@/lib/entry/materials";
 import type { Navigation } from "@/types/navigation";
 
 import { DoseBoxes } from "./DoseBoxes";

@@ -6,10 +6,10 @@ import { useWording } from "@/contexts/AppearanceContext";
 import { useDiary } from "@/hooks/useDiary";
 import { useNewRecord } from "@/hooks/useNewRecord";
 import { findById } from "@/lib/collections";
-import { fertilizersByUse } from "@/lib/diary/catalogue";
+import { fertilizersByUse, presentNContent } from "@/lib/diary/catalogue";
 import { fertilizerSummary } from "@/lib/diary/describe";
 import { doseUnitsOf, type Fertilizer, isNatural } from "@/lib/diary/fertilizer";
-import { chooseFertilizer } from "@/lib/entry/autofill";
+import { chooseFertilizer, suitsType } from "@/lib/entry/materials";
 import type { Navigation } from "@/types/navigation";
 
 import { DoseBoxes } from "./DoseBoxes";
@@ -28,8 +28,8 @@ export function SpreadingInputs({ entry }: StepProps) {
     compute: ({ fertilizer }) => ({ fertilizer }),
   });
   const { errors } = useFormState({ control });
-  const isLime = form.getValues("type") === "liming";
-  const suitsType = ({ category }: Fertilizer) => !isLime || category === "lime";
+  const type = form.getValues("type");
+  const isLime = type === "liming";
   const isIndicative =
     fertilizer && isNatural(fertilizer) && !findById(diary.fertilizers, fertilizer.id);
 
@@ -37,7 +37,7 @@ export function SpreadingInputs({ entry }: StepProps) {
     entry.apply(chooseFertilizer(chosen));
     if (!form.getValues("application.dose")) form.setFocus("application.dose");
   }
-  const newId = useNewRecord("fertilizers", (added) => suitsType(added) && choose(added));
+  const newId = useNewRecord("fertilizers", (added) => suitsType(added, type) && choose(added));
 
   return (
     <>
@@ -47,12 +47,12 @@ export function SpreadingInputs({ entry }: StepProps) {
         prompt={t("entry.chooseFertilizer")}
         problem={errors.application?.fertilizer?.message}
         choices={fertilizersByUse(diary)
-          .filter(suitsType)
+          .filter((each) => suitsType(each, type))
           .map((each) => ({
             key: each.id,
             title: words.fertilizer(each),
             alias: each.name,
-            detail: fertilizerSummary(each, words),
+            detail: fertilizerSummary({ ...each, nContent: presentNContent(diary, each) }, words),
             isChosen: each.id === fertilizer?.id,
             choose: () => choose(each),
           }))}

@@ -16,11 +16,9 @@ import type { StepProps } from "./useEntry";
 /** Holds "Wapnowanie" on one line. Larger system text makes fewer, wider tiles. */
 const NARROWEST_TILE = 100;
 
-export function TypeStep({
-  entry,
-  onBack,
-  onNext,
-}: StepProps & { onBack(): void; onNext(): void }) {
+type Props = StepProps & Record<"onBack" | "onChosen" | "onNext", () => void>;
+
+export function TypeStep({ entry, onBack, onChosen, onNext }: Props) {
   const { t } = useWording();
   const colors = useColors();
   const minWidth = NARROWEST_TILE * useWindowDimensions().fontScale;
@@ -38,7 +36,7 @@ export function TypeStep({
                 key={type}
                 onPress={() => {
                   entry.apply(chooseType(type));
-                  onNext();
+                  onChosen();
                 }}
                 style={[
                   layout.centre,

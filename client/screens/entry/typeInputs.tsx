@@ -4,6 +4,7 @@ import { SwitchBox } from "@/components/form/SwitchBox";
 import { TextBox } from "@/components/form/TextBox";
 import { useWording } from "@/contexts/AppearanceContext";
 import type { TreatmentType } from "@/lib/diary/treatment";
+import { settle } from "@/lib/entry/autofill";
 
 import { PloughingInInputs } from "./PloughingInInputs";
 import { ProtectionInputs } from "./ProtectionInputs";
@@ -15,7 +16,7 @@ function PloughingInputs({ entry: { control } }: StepProps) {
   return <TextBox control={control} name="depthCm" label={t("labels.depth")} unit="cm" optional />;
 }
 
-function SowingInputs({ entry: { control } }: StepProps) {
+function SowingInputs({ entry: { apply, control } }: StepProps) {
   const { t } = useWording();
   return (
     <>
@@ -27,7 +28,12 @@ function SowingInputs({ entry: { control } }: StepProps) {
         unit="kgPerHa"
         optional
       />
-      <SwitchBox control={control} name="autumnSowing" label={t("labels.autumnSowing")} />
+      <SwitchBox
+        control={control}
+        name="autumnSowing"
+        onChosen={() => apply(settle("autumnSowing"))}
+        label={t("labels.autumnSowing")}
+      />
     </>
   );
 }

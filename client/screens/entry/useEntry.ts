@@ -9,8 +9,9 @@ import { type Day, dayOf } from "@/lib/diary/days";
 import { datesOf } from "@/lib/diary/describe";
 import { linksBrokenBy } from "@/lib/diary/ploughingIn";
 import type { Treatment } from "@/lib/diary/treatment";
-import { type Answer, doAgain, moveTo, ploughIn, type Situation } from "@/lib/entry/autofill";
+import { type Answer, changesFrom, ploughIn, type Situation } from "@/lib/entry/autofill";
 import { blankDraft, dayOfDraft, type Draft, draftOf } from "@/lib/entry/draft";
+import { doAgain } from "@/lib/entry/materials";
 import { judgeDraft, stamped } from "@/lib/entry/rules";
 import type { EntryOrigin, Navigation } from "@/types/navigation";
 
@@ -19,7 +20,7 @@ function firstDraft(blank: Situation, origin?: EntryOrigin): Draft {
   if (!origin || !source) return blank.draft;
   if (origin.intent === "edit") return draftOf(source, blank.number);
   const answer = origin.intent === "repeat" ? doAgain(source) : ploughIn(source, origin.fieldId);
-  return { ...blank.draft, ...answer(blank) };
+  return { ...blank.draft, ...changesFrom(answer, blank) };
 }
 
 /** The one form behind all three steps. */
@@ -57,8 +58,13 @@ export function useEntry(origin?: EntryOrigin) {
   const { form } = editor;
   const [day, setDay] = useState(() => dayOfDraft(form.getValues()) ?? today());
 
-  function apply(answer: Answer) {
-    const changes = answer({ diary: diary(), draft: form.getValues(), day, number });
+  function apply(answer: Answer, onDay = day) {
+    const changes = changesFrom(answer, {
+      diary: diary(),
+      draft: form.getValues(),
+      day: onDay,
+      number,
+    });
     for (const box of Object.keys(changes) as (keyof Draft)[]) {
       form.setValue(box, changes[box], { shouldDirty: true });
     }
@@ -66,7 +72,7 @@ export function useEntry(origin?: EntryOrigin) {
   }
 
   function changeDay(newDay: Day) {
-    apply(moveTo(newDay));
+    apply(() => ({}), newDay);
     setDay(newDay);
   }
 

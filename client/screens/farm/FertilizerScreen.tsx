@@ -4,21 +4,12 @@ import { SelectBox } from "@/components/form/SelectBox";
 import { TextBox } from "@/components/form/TextBox";
 import { DeleteRow } from "@/components/Row";
 import { useWording } from "@/contexts/AppearanceContext";
-import {
-  CATEGORIES,
-  type Fertilizer,
-  fertilizerSchema,
-  N_UNITS_OF,
-  presetFertilizers,
-} from "@/lib/diary/fertilizer";
-import { judge, nameClash } from "@/lib/entry/verdict";
+import { CATEGORIES, type Fertilizer, N_UNITS_OF } from "@/lib/diary/fertilizer";
+import { judgeFertilizer, mayBeLiquid } from "@/lib/entry/fertilizerDraft";
 import type { ScreenProps } from "@/types/navigation";
 
 import { FormScreen } from "./FormScreen";
 import { useCatalogueForm } from "./useCatalogueForm";
-
-const mayBeLiquid = ({ category, nUnit }: Pick<Fertilizer, "category" | "nUnit">) =>
-  nUnit === "percent" && category !== "lime";
 
 export default function FertilizerScreen({ route }: ScreenProps<"Fertilizer">) {
   const { t, number } = useWording();
@@ -29,12 +20,7 @@ export default function FertilizerScreen({ route }: ScreenProps<"Fertilizer">) {
       nContent: number(own?.nContent ?? (isLime ? "0" : "")),
       density: number(own?.density ?? ""),
     }),
-    judge: (typed, diary) =>
-      judge(
-        fertilizerSchema,
-        mayBeLiquid(typed) ? typed : { ...typed, density: "" },
-        nameClash(typed, [...diary.fertilizers, ...presetFertilizers()]),
-      ),
+    judge: (typed, diary) => judgeFertilizer(diary, typed, new Date()),
   });
   const [category, nUnit] = useWatch({ control, name: ["category", "nUnit"] });
 

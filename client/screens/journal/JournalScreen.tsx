@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
@@ -11,28 +10,21 @@ import { List, Scroll } from "@/components/Scroll";
 import { RADIUS, SIZE, SPACE } from "@/constants/theme";
 import { useWording } from "@/contexts/AppearanceContext";
 import { useDiary } from "@/hooks/useDiary";
-import { type JournalFilter, matching, opensMonth } from "@/lib/diary/journalList";
+import { opensMonth } from "@/lib/diary/journalList";
 import type { Navigation } from "@/types/navigation";
 
 import { DamageNotice } from "./DamageNotice";
 import { Filters } from "./Filters";
 import { JournalRow } from "./JournalRow";
-
-const NO_FILTER: JournalFilter = {};
+import { useJournalFilter } from "./useJournalFilter";
 
 export default function JournalScreen() {
   const { t } = useWording();
   const navigation = useNavigation<Navigation>();
   const diary = useDiary();
   const { treatments, fields } = diary;
-  const [filter, setFilter] = useState(NO_FILTER);
-  const shown = useMemo(() => matching(treatments, filter), [treatments, filter]);
-
-  function add() {
-    // A filter that hid the new row would make it look lost.
-    setFilter(NO_FILTER);
-    navigation.navigate("Entry");
-  }
+  const { filter, shown, setFilter } = useJournalFilter(treatments);
+  const add = () => navigation.navigate("Entry");
 
   if (treatments.length === 0) {
     return (
@@ -76,7 +68,7 @@ export default function JournalScreen() {
             <Button
               kind="secondary"
               label={t("journal.clearFilters")}
-              onPress={() => setFilter(NO_FILTER)}
+              onPress={() => setFilter({})}
             />
           </EmptyState>
         }

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -27,7 +27,7 @@ export default function PreviewScreen({
     renderJournal(diary, request, { language, today: dayOf(new Date()) }),
   );
   const title = t(`reports.titles.${request.journal}`);
-  const beside = { kind: "secondary", disabled: isBusy, style: layout.fill } as const;
+  const beside = { kind: "secondary", disabled: isBusy, style: styles.button } as const;
 
   return (
     <Screen
@@ -47,7 +47,7 @@ export default function PreviewScreen({
                 {t("reports.preparing", { count: pagesInHand })}
               </Text>
             )}
-            <View style={layout.row}>
+            <View style={layout.wrap}>
               <Button
                 {...beside}
                 icon="printer-outline"
@@ -55,13 +55,15 @@ export default function PreviewScreen({
                 onPress={print}
               />
               <Button {...beside} icon="email-outline" label={t("reports.mail")} onPress={mail} />
+
+              <Button
+                icon="share-variant-outline"
+                label={t("reports.share")}
+                busy={isBusy}
+                onPress={share}
+                style={styles.button}
+              />
             </View>
-            <Button
-              icon="share-variant-outline"
-              label={t("reports.share")}
-              busy={isBusy}
-              onPress={share}
-            />
           </>
         )
       }
@@ -78,3 +80,6 @@ export default function PreviewScreen({
     </Screen>
   );
 }
+
+// Two to a row on an upright phone, and all three on one held sideways.
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 150 } });

@@ -1,4 +1,3 @@
-import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/Button";
@@ -7,10 +6,8 @@ import { layout } from "@/components/layout";
 import { SIZE } from "@/constants/theme";
 import { useWording } from "@/contexts/AppearanceContext";
 import { useRuntime } from "@/contexts/RuntimeContext";
+import { useCooldown } from "@/hooks/useCooldown";
 import { useCruise, useCruiseAdjuster } from "@/hooks/useCruise";
-
-/** Start and Stop share a place, so a jolt that doubles the tap must not undo it. */
-const DOUBLE_TAP_MS = 400;
 
 export function SessionButtons() {
   const { t } = useWording();
@@ -18,16 +15,10 @@ export function SessionButtons() {
   const adjust = useCruiseAdjuster();
   const isRunning = useCruise(({ session }) => session === "running");
   const soundOn = useCruise(({ settings }) => settings.soundOn);
-  const [justPressed, setJustPressed] = useState(false);
-
-  useEffect(() => {
-    if (!justPressed) return;
-    const timer = setTimeout(() => setJustPressed(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [justPressed]);
+  const [justPressed, coolDown] = useCooldown();
 
   function startOrStop() {
-    setJustPressed(true);
+    coolDown();
     return isRunning
       ? cruiseStore.stop()
       : cruiseStore.start({ title: t("speed.running"), body: t("speed.notificationBody") });
