@@ -7,7 +7,7 @@ import { useBusy } from "./useBusy";
 import { type JudgedForm, useJudgedForm } from "./useJudgedForm";
 
 /** Changes the diary and gives the toast to show, or nothing if the farmer backed out. */
-export type Write = () => Promise<string | undefined>;
+type Write = () => Promise<string | undefined>;
 
 interface Options<Typed, Result> extends JudgedForm<Typed, Result> {
   save(record: Result): ReturnType<Write>;

@@ -18,7 +18,7 @@ export interface Reading {
   accuracyM?: number;
 }
 
-export interface Cruise {
+interface Cruise {
   /** Missing until the receiver has had its chance. */
   reading?: Reading;
   latestTime: number;

@@ -18,7 +18,7 @@ export const CATEGORIES = [
 const N_UNITS = ["percent", "kgPerT", "kgPerM3"] as const;
 const DOSE_UNITS = ["kgPerHa", "tPerHa", "lPerHa", "m3PerHa"] as const;
 
-export type Category = (typeof CATEGORIES)[number];
+type Category = (typeof CATEGORIES)[number];
 type NUnit = (typeof N_UNITS)[number];
 type DoseUnit = (typeof DOSE_UNITS)[number];
 
