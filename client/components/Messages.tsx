@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useStore } from "zustand";
 
 import { useRuntime } from "@/contexts/RuntimeContext";
@@ -7,7 +8,9 @@ import { Toast } from "./Toast";
 
 export function Messages() {
   const { messages } = useRuntime();
-  const { question, toast } = useStore(messages);
+  const { question, toast: latestToast } = useStore(messages);
+  // The screen that a toast speaks of is drawn first.
+  const toast = useDeferredValue(latestToast);
   return (
     <>
       {question && <QuestionDialog {...question} />}

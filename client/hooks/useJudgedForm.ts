@@ -29,11 +29,11 @@ export function useJudgedForm<Typed extends FieldValues, Result>({
   });
 
   /** Shows the problems, or hands on what the boxes make. */
-  const whenSound = (take: (result: Result) => unknown) =>
-    form.handleSubmit((typed) => {
-      const { record } = judge(typed);
-      return record && take(record);
-    })();
+  async function whenSound(take: (result: Result) => unknown) {
+    const { record } = judge(form.getValues());
+    // Submitting draws the whole form again, which is only worth it when there are errors to show.
+    await (record ? take(record) : form.handleSubmit(() => undefined)());
+  }
 
   return { form, whenSound };
 }

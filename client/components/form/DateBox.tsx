@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useWording } from "@/contexts/AppearanceContext";
 import { addDays, type Day, dayOf, formatDay, readDay } from "@/lib/diary/days";
@@ -14,6 +14,8 @@ import { Labeled } from "./Labeled";
 import type { BoxProps } from "./TextBox";
 
 const CalendarSheet = deferred(() => import("./CalendarSheet"));
+
+const WHOLE_DATE_WIDTH = 124;
 
 interface Props {
   /** Called whenever the box comes to hold a whole date. */
@@ -29,6 +31,7 @@ export function DateBox<Typed extends FieldValues>(props: BoxProps<Typed> & Prop
     fieldState: { error },
   } = useController({ control, name });
   const [showsCalendar, setShowsCalendar] = useState(false);
+  const minWidth = WHOLE_DATE_WIDTH * useWindowDimensions().fontScale;
   const today = dayOf(new Date());
   const shown = readDay(value).value;
 
@@ -40,8 +43,8 @@ export function DateBox<Typed extends FieldValues>(props: BoxProps<Typed> & Prop
 
   return (
     <Labeled {...labels} problem={error?.message}>
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View style={[layout.row, layout.wrap]}>
+        <View style={[layout.fill, { minWidth }]}>
           <Input
             ref={ref}
             label={labels.label}
